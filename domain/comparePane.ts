@@ -1,0 +1,1 @@
+export type PaneSource = {kind: 'live'} | {kind: 'study'; studyId: string};
