@@ -23,8 +23,12 @@ export const isSupportedRatio = (ratio: number): boolean =>
 
 export const isValidAspect = (aspect: string): boolean => {
   const ratio = getAspectRatio(aspect);
-  return (
-    ratio === null ||
-    (/^[\d.]+:[\d.]+$/.test(aspect) && isSupportedRatio(ratio))
-  );
+  return ratio === null || isSupportedRatio(ratio);
+};
+
+/** Formats a free frame's ratio with its shorter side as 1, such as "1:1.42". */
+export const formatRatio = (ratio: number): string => {
+  'worklet';
+  const longSide = Number(Math.max(ratio, 1 / ratio).toFixed(2));
+  return ratio >= 1 ? `${longSide}:1` : `1:${longSide}`;
 };

@@ -1,7 +1,6 @@
 export type ErrorCode =
   | 'insufficientStorage'
   | 'writeFailed'
-  | 'indexUnreadable'
   | 'photoEmpty'
   | 'photoUnreadable'
   | 'photoNotDecodable'

@@ -44,7 +44,6 @@ export const DEFAULT_MODE_PARAMS = fieldsSchema.parse({});
 export const modeParamsSchema = fieldsSchema.catch(DEFAULT_MODE_PARAMS);
 
 export type ModeParams = z.infer<typeof modeParamsSchema>;
-export type SpiralCorner = ModeParams['spiralCorner'];
 export type GuideParams = Pick<
   ModeParams,
   'overlay' | 'gridSize' | 'spiralCorner' | 'spiralFillsFrame' | 'fullArmature'

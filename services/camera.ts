@@ -10,10 +10,13 @@ export type CameraAccess =
 export type CameraStatus = 'running' | 'interrupted' | 'failed';
 
 /** An upright, unmirrored raster image. */
-export interface IFrame {
+export interface ISourceImage {
   image: SkImage;
   /** The source's upright resolution. `image` is smaller if it was reduced. */
   size: ISize;
+}
+
+export interface IFrame extends ISourceImage {
   timestampMs: number;
 }
 

@@ -1,7 +1,8 @@
+/** Reads resolve to null for a missing key and reject on failure. */
 export interface IStorageService {
-  /** Resolves to null for a missing key and rejects if the read fails. */
   getItem(key: string): Promise<string | null>;
+  getMany(keys: string[]): Promise<Record<string, string | null>>;
+  getAllKeys(): Promise<string[]>;
   setItem(key: string, value: string): Promise<void>;
   removeItem(key: string): Promise<void>;
-  getAllKeys(): Promise<string[]>;
 }

@@ -27,3 +27,5 @@ export interface ISegment {
 export interface IQuarterArc extends ISegment {
   control: IPoint;
 }
+
+export type Corner = 'TL' | 'TR' | 'BL' | 'BR';
