@@ -37,3 +37,14 @@ export const WHOLE_PICTURE_CROP: Crop = {
   h: 1,
   pictureRatio: 1,
 };
+
+/** A free frame's ratio has its shorter side as 1, such as "1:1.42". */
+export const formatCropRatio = ({aspect, w, h, pictureRatio}: Crop): string => {
+  'worklet';
+  if (aspect !== FREE_ASPECT) {
+    return aspect;
+  }
+  const ratio = (w / h) * pictureRatio;
+  const longSide = Number(Math.max(ratio, 1 / ratio).toFixed(2));
+  return ratio >= 1 ? `${longSide}:1` : `1:${longSide}`;
+};

@@ -1,5 +1,5 @@
 export const FREE_ASPECT = 'free';
-export const PRESET_ASPECTS = ['1:1', '4:5', '3:4', '2:3', '16:9'];
+const PRESET_ASPECTS = [FREE_ASPECT, '1:1', '4:5', '3:4', '2:3', '16:9'];
 export const MAX_ASPECT_RATIO = 5;
 
 /** Returns width / height for a "width:height" aspect, or null if it is free. */
@@ -26,9 +26,12 @@ export const isValidAspect = (aspect: string): boolean => {
   return ratio === null || isSupportedRatio(ratio);
 };
 
-/** Formats a free frame's ratio with its shorter side as 1, such as "1:1.42". */
-export const formatRatio = (ratio: number): string => {
-  'worklet';
-  const longSide = Number(Math.max(ratio, 1 / ratio).toFixed(2));
-  return ratio >= 1 ? `${longSide}:1` : `1:${longSide}`;
+/** The presets, with `selectedAspect` replacing its swapped preset or appended. */
+export const listAspectOptions = (selectedAspect: string): string[] => {
+  const presets = PRESET_ASPECTS.map(preset =>
+    swapAspect(preset) === selectedAspect ? selectedAspect : preset,
+  );
+  return presets.includes(selectedAspect)
+    ? presets
+    : [...presets, selectedAspect];
 };

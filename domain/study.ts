@@ -2,7 +2,7 @@ import {format} from 'date-fns/format';
 import {countGraphemes} from 'unicode-segmenter/grapheme';
 import {z} from 'zod';
 import type {ISize} from './geometry/types';
-import {modeParamsSchema} from './modeParams';
+import {modeParamsSchema, type ModeParams} from './modeParams';
 import {FALLBACK_MODE, MODE_IDS} from './modes';
 
 export const MAX_TITLE_LENGTH = 60;
@@ -51,3 +51,9 @@ export const parseTitle = (
     ? {error: 'tooLong'}
     : {title};
 };
+
+/** Returns `params` with the crop relative to the JPEG, which is stored flipped. */
+export const getStudyOverlayParams = ({params, flipped}: Study): ModeParams =>
+  flipped
+    ? {...params, crop: {...params.crop, x: 1 - params.crop.x - params.crop.w}}
+    : params;

@@ -7,6 +7,8 @@ import type {ISize} from '../domain/geometry/types';
 export type CameraAccess =
   'undetermined' | 'granted' | 'denied' | 'unavailable';
 
+export type CameraRequestResult = Exclude<CameraAccess, 'undetermined'>;
+
 export type CameraStatus = 'running' | 'interrupted' | 'failed';
 
 /** An upright, unmirrored raster image. */
@@ -37,8 +39,8 @@ export interface ICameraSessionProps {
 
 export interface ICameraService {
   getAccess(): Promise<CameraAccess>;
-  /** Shows the system prompt. Never resolves to `undetermined`. */
-  requestAccess(): Promise<CameraAccess>;
+  /** Shows the system prompt if the platform still allows it. */
+  requestAccess(): Promise<CameraRequestResult>;
   /**
    * Renders nothing and owns the camera while mounted. Mount at most one, and
    * only with access granted. Remount it to recover from `failed`.

@@ -6,6 +6,10 @@ export interface IRouteProps {
   permissionGate: object;
   studio: object;
   compare: {initialSources: [PaneSource, PaneSource]};
+  paneSourcePicker: {
+    selectedSource: PaneSource;
+    onSelect: (source: PaneSource) => void;
+  };
   studies: object;
   studyViewer: {studyId: string};
   /** `onUnlocked` runs after the paywall closes with Full Studio active. */

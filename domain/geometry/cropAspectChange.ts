@@ -1,6 +1,6 @@
 import type {Crop} from '../crop';
 import {getAspectRatio} from '../cropAspect';
-import {createCrop, getCropRect, type IPictureLayout} from './cropPlacement';
+import {createCrop, getCropRect} from './cropPlacement';
 import {
   centerRect,
   fitRect,
@@ -9,6 +9,7 @@ import {
   scaleSize,
   translateInside,
 } from './rect';
+import type {IPictureLayout} from './types';
 
 /** Keeps the frame's center and its share of the picture. */
 export const changeCropAspect = (

@@ -1,9 +1,9 @@
 import type {Crop} from '../crop';
 import {FREE_ASPECT} from '../cropAspect';
 import type {HandleSide, ICropHandle} from './cropHandles';
-import {createCrop, getCropRect, type IPictureLayout} from './cropPlacement';
+import {createCrop, getCropRect} from './cropPlacement';
 import {clamp, translateInside} from './rect';
-import type {IPoint, IRect} from './types';
+import type {IPictureLayout, IPoint, IRect} from './types';
 
 const MIN_CROP_SIDE = 64;
 

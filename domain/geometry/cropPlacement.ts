@@ -8,15 +8,9 @@ import {
   scaleSize,
   translateInside,
 } from './rect';
-import type {IRect} from './types';
+import type {IPictureLayout, IRect} from './types';
 
 const EPSILON = 1e-6;
-
-/** Where and how the picture is displayed. */
-export interface IPictureLayout {
-  rect: IRect;
-  flipped: boolean;
-}
 
 export const isWholePicture = ({aspect, w, h}: Crop): boolean => {
   'worklet';

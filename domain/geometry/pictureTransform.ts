@@ -1,14 +1,12 @@
 import {centerRect, getCenter, getFitScale, scaleSize} from './rect';
-import type {IPoint, IRect, ISize} from './types';
+import type {IPictureLayout, IPoint, IRect, ISize} from './types';
 
 /** screen point = `origin` + picture point × scale. */
-export interface IPictureTransform {
+interface IPictureTransform extends IPictureLayout {
   origin: IPoint;
   /** Negative when the picture is flipped. */
   scaleX: number;
   scaleY: number;
-  /** The picture's bounds on screen. */
-  rect: IRect;
 }
 
 interface IPicturePlacement {
@@ -29,6 +27,7 @@ export const getPictureTransform = (
     scaleX: flipped ? -scale : scale,
     scaleY: scale,
     rect,
+    flipped,
   };
 };
 

@@ -29,3 +29,9 @@ export interface IQuarterArc extends ISegment {
 }
 
 export type Corner = 'TL' | 'TR' | 'BL' | 'BR';
+
+export interface IPictureLayout {
+  /** The picture's bounds on screen. */
+  rect: IRect;
+  flipped: boolean;
+}
