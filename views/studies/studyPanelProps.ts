@@ -1,0 +1,6 @@
+import type {Study} from '../../domain/study';
+
+export interface IStudyPanelProps {
+  study: Study;
+  onClose: () => void;
+}
