@@ -13,7 +13,11 @@ export const getLogoShapes = (bounds: IRect): IGuideShapes => {
   const width = bounds.width * PANEL_WIDTH_FRACTION;
   const spirals = [
     getGoldenSpiral({...bounds, width}, 'BL', true),
-    getGoldenSpiral({...bounds, x: bounds.x + bounds.width - width, width}, 'BR', true),
+    getGoldenSpiral(
+      {...bounds, x: bounds.x + bounds.width - width, width},
+      'BR',
+      true,
+    ),
   ];
   return {
     lines: spirals.flatMap(spiral => getEdges(spiral.bounds)),
