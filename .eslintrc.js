@@ -1,3 +1,5 @@
+const {readdirSync} = require('node:fs');
+
 // A layer imports only from itself and from the tiers below it.
 const LAYER_TIERS = [
   ['views'],
@@ -25,7 +27,12 @@ const createZone = (layer, forbiddenLayers) => ({
   from: forbiddenLayers.filter(name => name !== layer).map(name => `./${name}`),
 });
 
+const viewDirectories = readdirSync(`${__dirname}/views`, {withFileTypes: true})
+  .filter(entry => entry.isDirectory())
+  .map(entry => `views/${entry.name}`);
+
 const importZones = [
+  ...viewDirectories.map(view => createZone(view, viewDirectories)),
   ...LAYER_TIERS.flatMap((tier, index) =>
     tier.map(layer =>
       createZone(layer, [
@@ -68,7 +75,14 @@ module.exports = {
   },
   overrides: [
     {
-      files: ['*.ts', '*.tsx'],
+      files: ['test/**'],
+      env: {browser: true, node: true, es2021: true},
+      globals: {devControls: 'readonly'},
+    },
+    {files: ['test/unit/**'], env: {jest: true}},
+    {
+      files: ['*.ts', '*.mts', '*.tsx'],
+      parser: '@typescript-eslint/parser',
       rules: {
         '@typescript-eslint/consistent-type-imports': 'error',
         '@typescript-eslint/no-explicit-any': 'error',

@@ -3,6 +3,7 @@ import type {ISize} from './geometry/types';
 
 export const MAX_PHOTO_MEGABYTES = 60;
 export const MAX_PHOTO_MEGAPIXELS = 110;
+export const MAX_STILL_LONG_SIDE = 2048;
 
 export const validatePhotoByteCount = (byteCount: number): void => {
   if (byteCount === 0) {

@@ -1,11 +1,11 @@
-import type {IFrame} from '../services/camera';
+import {scheduleOnRN, scheduleOnUI} from 'react-native-worklets';
+import type {ICameraSessionProps, IFrame} from '../services/camera';
+import {runInDisposalScope} from './disposalScope';
 import {
   createUprightFrame,
   type ISensorImage,
   type SurfaceProvider,
 } from './uprightFrame';
-
-type FrameCallback = (frame: IFrame) => void;
 
 /** A boolean that the camera thread and the UI thread both access. */
 interface ISharedFlag {
@@ -13,44 +13,43 @@ interface ISharedFlag {
   setBlocking(value: boolean): void;
 }
 
-/** Every function here is a worklet. */
-interface IFrameProcessorOptions {
-  maxPixelCount: number;
-  deliveryPending: ISharedFlag;
-  getSurface: SurfaceProvider;
-  /** Called on the camera thread; runs `callback(frame)` on the UI runtime. */
-  scheduleDelivery: (callback: FrameCallback, frame: IFrame) => void;
-  onFrame: FrameCallback;
-}
+export type FrameConsumer = Pick<
+  ICameraSessionProps,
+  'maxPixelCount' | 'onFrame' | 'onStatusChange'
+>;
 
 /**
  * Returns the camera-thread worklet that makes a frame upright and transfers it
  * to `onFrame`. While a delivery is pending it skips frames without calling
- * `importSensorImage`, so a stalled UI thread holds at most one.
+ * `importSensorImage`, so a stalled JS or UI thread holds at most one.
  */
-export const createFrameProcessor = ({
-  maxPixelCount,
-  deliveryPending,
-  getSurface,
-  scheduleDelivery,
-  onFrame,
-}: IFrameProcessorOptions) => {
-  const deliverFrame: FrameCallback = frame => {
+export const createFrameProcessor = (
+  {maxPixelCount, onFrame, onStatusChange}: FrameConsumer,
+  getSurface: SurfaceProvider,
+  deliveryPending: ISharedFlag,
+) => {
+  let hasFailed = false;
+
+  const deliverFrame = (frame: IFrame) => {
     'worklet';
     deliveryPending.setBlocking(false);
     onFrame(frame);
   };
 
-  const transferFrame: FrameCallback = frame => {
-    'worklet';
-    deliveryPending.setBlocking(true);
-    try {
-      scheduleDelivery(deliverFrame, frame);
-    } catch (error) {
-      frame.image.dispose();
-      deliveryPending.setBlocking(false);
-      throw error;
+  // Frames pass through the JS thread because a worklet runtime cannot
+  // serialize a worklet that it received, such as `deliverFrame`, again.
+  const forwardFrame = (frame: IFrame) => {
+    scheduleOnUI(deliverFrame, frame);
+    if (hasFailed) {
+      hasFailed = false;
+      onStatusChange('running');
     }
+  };
+
+  const reportFailure = () => {
+    hasFailed = true;
+    deliveryPending.setBlocking(false);
+    onStatusChange('failed');
   };
 
   return (importSensorImage: () => ISensorImage): void => {
@@ -58,11 +57,19 @@ export const createFrameProcessor = ({
     if (deliveryPending.getBlocking()) {
       return;
     }
-    const sensorImage = importSensorImage();
+    deliveryPending.setBlocking(true);
     try {
-      transferFrame(createUprightFrame(sensorImage, maxPixelCount, getSurface));
-    } finally {
-      sensorImage.image.dispose();
+      runInDisposalScope(track => {
+        const sensorImage = importSensorImage();
+        track(sensorImage.image);
+        scheduleOnRN(
+          forwardFrame,
+          createUprightFrame(sensorImage, maxPixelCount, getSurface),
+        );
+      });
+    } catch (error) {
+      scheduleOnRN(reportFailure);
+      throw error;
     }
   };
 };

@@ -1,11 +1,9 @@
 import {Skia} from '@shopify/react-native-skia';
 import {AppError} from '../domain/errors';
-import {validatePhotoSize} from '../domain/photoLimits';
+import {MAX_STILL_LONG_SIDE, validatePhotoSize} from '../domain/photoLimits';
 import type {ISourceImage} from '../services/camera';
 import {runInDisposalScope} from './disposalScope';
 import {downscaleImage, encodeJpeg, getImageSize} from './rasterize';
-
-const MAX_LONG_SIDE = 2048;
 
 /** Returns upright, opaque raster pixels. The caller owns the image. */
 export const decodePhoto = (base64: string): ISourceImage =>
@@ -21,7 +19,7 @@ export const decodePhoto = (base64: string): ISourceImage =>
       );
     }
     validatePhotoSize(getImageSize(track(lazyImage)));
-    const image = downscaleImage(lazyImage, MAX_LONG_SIDE);
+    const image = downscaleImage(lazyImage, MAX_STILL_LONG_SIDE);
     return {image, size: getImageSize(image)};
   });
 

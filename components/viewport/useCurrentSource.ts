@@ -1,10 +1,10 @@
 import {useEffect} from 'react';
-import {useDerivedValue} from 'react-native-reanimated';
 import {useLiveFeed} from '../../helpers/appContext';
 import {useScreen} from '../../helpers/ScreenProvider';
 import {registerLiveView, unregisterLiveView} from '../../store/camera';
 import {useStoreDispatch, useStoreSelector} from '../../store/hooks';
 import {selectStillPath} from '../../store/session';
+import type {SharedSource} from './useSourceSize';
 import {useStoredImage} from './useStoredImage';
 
 /** Returns the camera feed or the still. The camera runs while a caller is visible. */
@@ -24,8 +24,6 @@ export const useCurrentSource = () => {
     }
   }, [dispatch, isVisible]);
 
-  const source = useDerivedValue(() =>
-    stillPath === null ? displayedFrame.value : still.value,
-  );
+  const source: SharedSource = stillPath === null ? displayedFrame : still;
   return {source, hasStillFailed: hasFailed};
 };

@@ -10,6 +10,7 @@ import {useFormatText, type IMessage} from '../../helpers/text';
 import {createStyleHook} from '../../helpers/theme';
 import {useExclusiveTask} from '../../helpers/useExclusiveTask';
 import {useNavigation} from '../../helpers/useNavigation';
+import {useWindowClass} from '../../helpers/useWindowClass';
 import type {IRouteProps} from '../../services/navigator';
 import {purchaseProduct, restorePurchases} from '../../store/billingActions';
 import {useStoreDispatch, useStoreSelector} from '../../store/hooks';
@@ -34,6 +35,8 @@ export const PaywallScreen: FC<IRouteProps['paywall']> = ({onUnlocked}) => {
   const {isPending, runTask} = useExclusiveTask();
   const [chosenId, setChosenId] = useState<string>();
   const [failure, setFailure] = useState<IMessage | null>(null);
+  // The price must be visible beside Purchase without scrolling.
+  const showsPlansFirst = useWindowClass() === 'landscapePhone';
   const selectedId = chosenId ?? products?.[0]?.id;
 
   useEffect(() => {
@@ -84,7 +87,7 @@ export const PaywallScreen: FC<IRouteProps['paywall']> = ({onUnlocked}) => {
         </>
       }>
       <FormColumn>
-        <ToolList />
+        {!showsPlansFirst && <ToolList />}
         <FieldGroup title={formatText(messages['products.title'])}>
           <ProductList
             products={products}
@@ -93,6 +96,7 @@ export const PaywallScreen: FC<IRouteProps['paywall']> = ({onUnlocked}) => {
             onRetry={reloadProducts}
           />
         </FieldGroup>
+        {showsPlansFirst && <ToolList />}
       </FormColumn>
     </ScreenLayout>
   );

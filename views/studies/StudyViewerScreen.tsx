@@ -45,7 +45,7 @@ export const StudyViewerScreen: FC<IRouteProps['studyViewer']> = ({
       navigationButton="back"
       actions={
         <IconButton
-          icon="split-cells"
+          icon="block"
           label={formatText(sharedMessages['action.compare'])}
           onPress={() => compareWithLive(studyId)}
         />

@@ -117,7 +117,7 @@ export const StudioScreen: FC = () => {
         <ControlsSheet picture={picture} {...sheetProps} />
       )}
       {presentation === 'modesSheet' && <MoreModesSheet {...sheetProps} />}
-      {toast && <Toast area={layout.uncoveredArea} {...toast} />}
+      {toast && <Toast area={layout.toastArea} {...toast} />}
     </View>
   );
 };

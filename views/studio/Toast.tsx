@@ -8,12 +8,11 @@ import {createStyleHook} from '../../helpers/theme';
 import type {IToast} from './useToast';
 
 const useLocalStyles = createStyleHook(({color, size}) => ({
-  // The bottom padding keeps the toast clear of the lowest crop handles.
   container: {
     alignItems: 'center',
     justifyContent: 'flex-end',
     paddingHorizontal: size.margin,
-    paddingBottom: 48,
+    paddingBottom: size.gap,
   },
   toast: {
     flexDirection: 'row',

@@ -22,11 +22,23 @@ export const useStudioLayout = (
       right: Math.max(barInsets.right, right),
       bottom: Math.max(barInsets.bottom, bottom),
     });
-    const pictureArea = isEditingCrop
-      ? shrinkRect(uncoveredArea, HANDLE_HIT_SLOP)
-      : insetRect(bounds, {...NO_INSETS, right, bottom});
-    return {uncoveredArea, pictureArea};
-  }, [bounds, barInsets, right, bottom, isEditingCrop]);
+    if (!isEditingCrop) {
+      return {
+        uncoveredArea,
+        pictureArea: isSheetOpen ? uncoveredArea : bounds,
+        toastArea: uncoveredArea,
+      };
+    }
+    // Neither a bar nor a toast may overlap the touch area of an outer handle.
+    return {
+      uncoveredArea,
+      pictureArea: shrinkRect(uncoveredArea, HANDLE_HIT_SLOP),
+      toastArea: insetRect(uncoveredArea, {
+        ...NO_INSETS,
+        bottom: 2 * HANDLE_HIT_SLOP,
+      }),
+    };
+  }, [bounds, barInsets, right, bottom, isEditingCrop, isSheetOpen]);
 
   return {...areas, handleLayout, setBarInsets, setSheetInsets};
 };

@@ -5,10 +5,11 @@ import {
   type SkImage,
   type SkSurface,
 } from '@shopify/react-native-skia';
-import {scheduleOnUI} from 'react-native-worklets';
 import type {ISize} from '../../../domain/geometry/types';
-import {createFrameProcessor} from '../../../rendering/frameProcessor';
-import type {ICameraSessionProps} from '../../../services/camera';
+import {
+  createFrameProcessor,
+  type FrameConsumer,
+} from '../../../rendering/frameProcessor';
 import type {ISensorBuffer} from './videoFeed';
 
 // Never disposed: in a browser each offscreen surface leaks a WebGL context.
@@ -39,19 +40,12 @@ const importBuffer = ({
 });
 
 /** Feeds browser pixels through the same frame processor that a phone runs. */
-export const createBufferProcessor = (
-  options: Pick<ICameraSessionProps, 'maxPixelCount' | 'onFrame'>,
-) => {
+export const createBufferProcessor = (consumer: FrameConsumer) => {
   let isDeliveryPending = false;
-  const processFrame = createFrameProcessor({
-    ...options,
-    getSurface,
-    scheduleDelivery: scheduleOnUI,
-    deliveryPending: {
-      getBlocking: () => isDeliveryPending,
-      setBlocking: value => {
-        isDeliveryPending = value;
-      },
+  const processFrame = createFrameProcessor(consumer, getSurface, {
+    getBlocking: () => isDeliveryPending,
+    setBlocking: value => {
+      isDeliveryPending = value;
     },
   });
   return (readBuffer: () => ISensorBuffer) =>

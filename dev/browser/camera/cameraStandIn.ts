@@ -56,8 +56,8 @@ export const createCameraStandIn = async (options: QueryOptions) => {
       () => state.status,
     );
     const processBuffer = useMemo(
-      () => createBufferProcessor({maxPixelCount, onFrame}),
-      [maxPixelCount, onFrame],
+      () => createBufferProcessor({maxPixelCount, onFrame, onStatusChange}),
+      [maxPixelCount, onFrame, onStatusChange],
     );
     const handleBuffer = useEffectEvent(processBuffer);
 

@@ -42,7 +42,7 @@ export const ReferenceButtons: FC<IReferenceButtonsProps> = ({reference}) => {
         </View>
       </TouchTarget>
       <IconButton
-        icon="split-cells"
+        icon="block"
         label={formatText(sharedMessages['action.compare'])}
         onPress={() => compareWithLive(reference.id)}
       />
