@@ -1,16 +1,29 @@
+const ES_MODULE_PACKAGES = [
+  '@formatjs',
+  '@react-native',
+  '@reduxjs',
+  '@shopify',
+  'immer',
+  'intl-messageformat',
+  'p-limit',
+  'react-intl',
+  'react-native',
+  'react-redux',
+  'yocto-queue',
+];
+
 module.exports = {
   preset: '@react-native/jest-preset',
   roots: ['<rootDir>/test/unit'],
-  testMatch: ['**/*.test.[jt]s?(x)'],
-  // These packages publish untranspiled ES modules.
+  // Skia's own environment and setup draw real pixels through CanvasKit.
+  testEnvironment: '@shopify/react-native-skia/jestEnv.js',
+  resolver: 'react-native-worklets/jest/resolver',
+  setupFilesAfterEnv: [
+    '@shopify/react-native-skia/jestSetup.js',
+    '<rootDir>/test/unit/support/setup.js',
+  ],
+  testTimeout: 60_000,
   transformIgnorePatterns: [
-    `node_modules/(?!(${[
-      '@react-native',
-      '@reduxjs',
-      '@shopify',
-      'immer',
-      'react-native',
-      'react-redux',
-    ].join('|')}))`,
+    `node_modules/(?!(${ES_MODULE_PACKAGES.join('|')}))`,
   ],
 };

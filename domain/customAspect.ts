@@ -10,14 +10,21 @@ export interface ICustomAspectErrors {
 
 const DECIMAL_PATTERN = /^[+-]?(\d+\.?\d*|\.\d+)$/;
 
+/** A decimal keypad types the digits and the separator of the user's region. */
+const normalizeDecimal = (text: string): string =>
+  text
+    .normalize('NFKC')
+    // Arabic-Indic and Persian digits; both blocks start at a multiple of 16.
+    .replace(/[\u0660-\u0669\u06f0-\u06f9]/g, digit =>
+      String(digit.charCodeAt(0) % 16),
+    )
+    .replace(/[,\u066b]/, '.')
+    .replace(/\s/g, '');
+
 const parseDimension = (
   text: string,
 ): {value: number; error?: DimensionError} => {
-  // NFKC converts the full-width digits of East Asian keyboards.
-  const normalized = text
-    .normalize('NFKC')
-    .replace(/\s/g, '')
-    .replace(',', '.');
+  const normalized = normalizeDecimal(text);
   const value = Number(normalized);
   if (normalized === '') {
     return {value, error: 'empty'};

@@ -3,6 +3,8 @@ import pLimit from 'p-limit';
 import {persistReducer} from 'redux-persist';
 import {recordWriteResult} from '../runtime';
 
+const WRITE_THROTTLE_MS = 50;
+
 export interface IRepository<State> {
   /** Never rejects; it resolves to what could be read. */
   loadState(): Promise<State>;
@@ -26,6 +28,8 @@ export const persistSlice = <State extends object>(
     key: slice.name,
     // The default timeout replaces the result of a slow read with defaults.
     timeout: 0,
+    // A slider drag would otherwise write on every step.
+    throttle: WRITE_THROTTLE_MS,
     serialize: false,
     deserialize: false,
     storage: {

@@ -1,0 +1,7 @@
+import fc from 'fast-check';
+
+fc.configureGlobal({seed: 1618, numRuns: 300});
+
+// Hermes lacks these, so code that needs them must fail here too.
+delete Intl.PluralRules;
+delete Intl.Segmenter;
