@@ -1,5 +1,6 @@
 const ES_MODULE_PACKAGES = [
   '@formatjs',
+  '@gorhom',
   '@react-native',
   '@reduxjs',
   '@shopify',
@@ -17,7 +18,7 @@ module.exports = {
   roots: ['<rootDir>/test/unit'],
   // Skia's own environment and setup draw real pixels through CanvasKit.
   testEnvironment: '@shopify/react-native-skia/jestEnv.js',
-  resolver: 'react-native-worklets/jest/resolver',
+  resolver: '<rootDir>/test/unit/support/resolver.js',
   setupFilesAfterEnv: [
     '@shopify/react-native-skia/jestSetup.js',
     '<rootDir>/test/unit/support/setup.js',

@@ -1,0 +1,152 @@
+import '../support/phoneThreads';
+
+import {act, fireEvent, render, screen} from '@testing-library/react-native';
+import {readdirSync, readFileSync} from 'node:fs';
+import {resolve} from 'node:path';
+import {GestureDetector} from 'react-native-gesture-handler';
+import {selectParams} from '../../../store/session';
+import {createApp} from '../../../views/createApp';
+import {StudioScreen} from '../../../views/studio/StudioScreen';
+import {createMemoryServices} from '../support/memoryServices';
+import {createGray, createSource} from '../support/pixels';
+import {deserializeWorklet, executedFiles} from '../support/workletRuntime';
+
+jest.useFakeTimers();
+
+const flushUpdates = async () => {
+  // Effects scheduled by one pass start the worklets of the next.
+  for (let pass = 0; pass < 3; pass++) {
+    await act(() => jest.advanceTimersByTimeAsync(50));
+  }
+};
+
+const pressControl = async label => {
+  fireEvent.press(screen.getByLabelText(label));
+  await flushUpdates();
+};
+
+const sendTouch = async (handlerName, x, y) => {
+  const handler =
+    screen.UNSAFE_getByType(GestureDetector).props.gesture.handlers[
+      handlerName
+    ];
+  deserializeWorklet(handler)(
+    {changedTouches: [{id: 0, x, y}]},
+    {activate: () => {}, end: () => {}},
+  );
+  await flushUpdates();
+};
+
+/** In Composition the picture is the square from (22, 22) to (422, 422). */
+const renderStudio = async () => {
+  const {services} = createMemoryServices();
+  let deliverFrame;
+  services.camera.Session = ({onFrame}) => {
+    deliverFrame = deserializeWorklet(onFrame);
+  };
+  services.navigator = {
+    onVisibilityChange: () => () => {},
+    onBackPress: () => () => {},
+  };
+  const source = createSource(20, 20, () => createGray(128));
+  const base64 = source.image.encodeToBase64();
+  services.photoImport = {
+    pickPhoto: async () => ({
+      byteCount: 1,
+      readBase64: async () => base64,
+      release: async () => {},
+    }),
+  };
+
+  const {screens, store} = createApp(services);
+  await flushUpdates();
+  render(<screens.studio componentId="studio" />);
+  fireEvent(screen.UNSAFE_getByType(StudioScreen).children[0], 'layout', {
+    nativeEvent: {layout: {width: 444, height: 444}},
+  });
+  await flushUpdates();
+  deliverFrame({...source, timestampMs: 0});
+  await flushUpdates();
+  return {getCrop: () => selectParams(store.getState()).crop};
+};
+
+describe('the Studio, with every worklet rebuilt from its serialized form,', () => {
+  test('stores a crop drag', async () => {
+    const {getCrop} = await renderStudio();
+    await pressControl('Composition');
+    await sendTouch('onTouchesDown', 22, 22);
+    await sendTouch('onTouchesMove', 122, 222);
+    await sendTouch('onTouchesUp', 122, 222);
+    expect(getCrop()).toMatchObject({x: 0.25, y: 0.5, w: 0.75, h: 0.5});
+  });
+
+  test('resizes and moves the crop through accessibility actions', async () => {
+    await renderStudio();
+    await pressControl('Composition');
+    await pressControl('Flip');
+    for (const actionName of [
+      'narrow',
+      'narrow',
+      'narrow',
+      'shorten',
+      'moveRight',
+      'moveDown',
+      'moveDown',
+    ]) {
+      fireEvent(screen.getByLabelText('Crop frame'), 'accessibilityAction', {
+        nativeEvent: {actionName},
+      });
+    }
+    expect(screen.getByLabelText('Crop frame')).toHaveAccessibilityValue({
+      text: '85% wide, 95% high, 5% from the left, 5% from the top',
+    });
+  });
+
+  test('reads a value', async () => {
+    await renderStudio();
+    await pressControl('More');
+    await pressControl('Value');
+    await sendTouch('onTouchesDown', 200, 200);
+    await sendTouch('onTouchesUp', 200, 200);
+    expect(screen.getByText('Value 6')).toBeOnTheScreen();
+  });
+
+  test.each(['Mirror', 'Grayscale', 'Step Back', 'Fog', 'Temperature'])(
+    'captures a still in %s',
+    async modeName => {
+      await renderStudio();
+      for (const label of ['Use a photo', 'More', modeName, 'Capture']) {
+        await pressControl(label);
+      }
+      expect(screen.getByText('Saved')).toBeOnTheScreen();
+    },
+  );
+
+  test('runs a worklet from every file of the interface that has one', async () => {
+    await renderStudio();
+    for (const label of [
+      'Composition',
+      'More',
+      'Value',
+      'Use a photo',
+      'Capture',
+    ]) {
+      await pressControl(label);
+    }
+    const workletFiles = ['components', 'helpers', 'views']
+      .flatMap(directory =>
+        readdirSync(directory, {recursive: true}).map(path =>
+          resolve(directory, path),
+        ),
+      )
+      .filter(
+        path =>
+          /\.tsx?$/.test(path) &&
+          /'worklet'|useDerivedValue|useAnimated/.test(
+            readFileSync(path, 'utf8'),
+          ),
+      );
+    expect(workletFiles.length).toBeGreaterThan(10);
+    expect(workletFiles.filter(path => !executedFiles.has(path))).toEqual([]);
+  });
+});
