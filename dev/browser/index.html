@@ -24,6 +24,9 @@
       .screen[inert] {
         visibility: hidden;
       }
+      [role='slider'] {
+        touch-action: none;
+      }
     </style>
   </head>
   <body>

@@ -1,0 +1,29 @@
+import {test as baseTest, expect} from '@playwright/test';
+import {AppDriver} from './AppDriver';
+import {installPageCounters} from './pageCounters';
+
+export {expect};
+
+/** Every test also fails on a console error or a request to another origin. */
+export const test = baseTest.extend({
+  app: async ({page, context, baseURL}, runTest) => {
+    const errors = [];
+    const externalUrls = [];
+    page.on('pageerror', error => errors.push(error.stack));
+    page.on(
+      'console',
+      message => message.type() === 'error' && errors.push(message.text()),
+    );
+    context.on(
+      'request',
+      request =>
+        request.url().startsWith(baseURL) || externalUrls.push(request.url()),
+    );
+    await page.addInitScript(installPageCounters);
+
+    await runTest(new AppDriver(page, await context.newCDPSession(page)));
+
+    expect([...new Set(errors)]).toEqual([]);
+    expect(externalUrls).toEqual([]);
+  },
+});
