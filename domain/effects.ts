@@ -5,7 +5,7 @@ export type ColorFilter =
 /** What a mode does to the picture. The scene knows effects, not modes. */
 export interface IEffects {
   colorFilter: ColorFilter | null;
-  /** In pixels of a picture whose short side is 720. */
+  /** In pixels of a picture whose short side is 720. Overrides `colorFilter`. */
   blurRadius: number;
   /** Size relative to the fitted picture; null means no gray surround. */
   stepScale: number | null;

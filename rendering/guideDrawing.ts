@@ -1,12 +1,12 @@
 import {
   PaintStyle,
-  Skia,
   type SkCanvas,
   type SkPaint,
 } from '@shopify/react-native-skia';
 import type {IGuideShapes} from '../domain/geometry/guides';
+import {centerRect} from '../domain/geometry/rect';
+import {getArcCenter} from '../domain/geometry/spiral';
 import type {IPoint, IQuarterArc} from '../domain/geometry/types';
-import {runInDisposalScope} from './disposalScope';
 import {
   drawSegments,
   snapToPixels,
@@ -22,15 +22,19 @@ const drawArcs = (
   paint: SkPaint,
 ): void => {
   'worklet';
-  runInDisposalScope(track => {
-    const builder = track(Skia.PathBuilder.Make());
-    for (const {start, control, end} of arcs) {
-      builder.moveTo(start.x, start.y);
-      // A conic of weight √½ is exactly a quarter ellipse.
-      builder.conicTo(control.x, control.y, end.x, end.y, Math.SQRT1_2);
-    }
-    canvas.drawPath(track(builder.detach()), paint);
-  });
+  // Separate arcs have a GPU fast path, which a stroked path lacks.
+  for (const arc of arcs) {
+    const center = getArcCenter(arc);
+    const x = arc.control.x - center.x;
+    const y = arc.control.y - center.y;
+    const oval = centerRect(
+      {width: 2 * Math.abs(x), height: 2 * Math.abs(y)},
+      center,
+    );
+    const middleDegrees =
+      (Math.atan2(Math.sign(y), Math.sign(x)) * 180) / Math.PI;
+    canvas.drawArc(oval, middleDegrees - 45, 90, false, paint);
+  }
 };
 
 const drawDots = (

@@ -4,24 +4,24 @@ import {
   type SkCanvas,
   type SkImage,
 } from '@shopify/react-native-skia';
-import {NO_EFFECTS} from '../domain/effects';
 import type {ISize} from '../domain/geometry/types';
 import {runInDisposalScope} from './disposalScope';
-import {drawScene} from './scene';
+import {drawFilteredImage} from './imageDrawing';
 
 const JPEG_QUALITY = 92;
 
-export const getImageSize = (image: SkImage): ISize => ({
-  width: image.width(),
-  height: image.height(),
-});
+export const getImageSize = (image: SkImage): ISize => {
+  'worklet';
+  return {width: image.width(), height: image.height()};
+};
 
 /** Draws on a transparent CPU surface. The caller owns the result. */
 export const rasterizeDrawing = (
   {width, height}: ISize,
   draw: (canvas: SkCanvas) => void,
-): SkImage =>
-  runInDisposalScope(track => {
+): SkImage => {
+  'worklet';
+  return runInDisposalScope(track => {
     const surface = Skia.Surface.Make(width, height);
     if (!surface) {
       throw new Error(`Surface.Make returned null for ${width}x${height}.`);
@@ -31,12 +31,14 @@ export const rasterizeDrawing = (
     draw(canvas);
     return surface.makeImageSnapshot();
   });
+};
 
 /** Returns a copy on white, at most `maxLongSide` long. The caller owns it. */
 export const downscaleImage = (
   image: SkImage,
   maxLongSide: number,
 ): SkImage => {
+  'worklet';
   const size = getImageSize(image);
   const scale = Math.min(1, maxLongSide / Math.max(size.width, size.height));
   const width = Math.max(1, Math.round(size.width * scale));
@@ -44,13 +46,7 @@ export const downscaleImage = (
   return rasterizeDrawing({width, height}, canvas => {
     canvas.clear(Skia.Color('white'));
     canvas.scale(width / size.width, height / size.height);
-    drawScene(canvas, {
-      source: {image, size},
-      area: {x: 0, y: 0, ...size},
-      flipped: false,
-      effects: NO_EFFECTS,
-      pixelRatio: scale,
-    });
+    drawFilteredImage(canvas, image, null, scale < 1);
   });
 };
 

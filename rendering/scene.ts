@@ -1,23 +1,14 @@
-import {
-  ClipOp,
-  FilterMode,
-  MipmapMode,
-  Skia,
-  TileMode,
-  type SkCanvas,
-  type SkImage,
-} from '@shopify/react-native-skia';
+import type {SkCanvas} from '@shopify/react-native-skia';
 import type {IEffects} from '../domain/effects';
 import {getPictureTransform} from '../domain/geometry/pictureTransform';
-import {hasArea, shrinkRect} from '../domain/geometry/rect';
+import {hasArea} from '../domain/geometry/rect';
 import type {IRect} from '../domain/geometry/types';
 import type {ISourceImage} from '../services/camera';
-import {createFilterShader} from './colorFilters';
-import {runInDisposalScope} from './disposalScope';
+import {drawBlurredImage} from './blur';
 import {fillRects} from './fillRects';
+import {drawFilteredImage} from './imageDrawing';
 
 const SURROUND_COLOR = '#808080';
-const BLUR_REFERENCE_SHORT_SIDE = 720;
 /** Below this scale bilinear sampling skips source pixels. */
 const MIN_BILINEAR_SCALE = 0.5;
 
@@ -30,53 +21,6 @@ export interface IScene {
   /** Device pixels per unit of `area`. */
   pixelRatio: number;
 }
-
-const getBlurSigma = (blurRadius: number, {width, height}: IRect): number => {
-  'worklet';
-  // Skia's own conversion from a radius to a standard deviation.
-  const referenceSigma = blurRadius / Math.sqrt(3) + 0.5;
-  return (referenceSigma * Math.min(width, height)) / BLUR_REFERENCE_SHORT_SIDE;
-};
-
-/** Draws at the canvas origin, one unit per pixel of `image`. */
-const drawFilteredImage = (
-  canvas: SkCanvas,
-  image: SkImage,
-  {colorFilter, blurRadius}: IEffects,
-  mipmapMode: MipmapMode,
-): void => {
-  'worklet';
-  runInDisposalScope(track => {
-    const bounds = {x: 0, y: 0, width: image.width(), height: image.height()};
-    // drawImageRect ignores mipmaps; an image shader does not.
-    const imageShader = track(
-      image.makeShaderOptions(
-        TileMode.Clamp,
-        TileMode.Clamp,
-        FilterMode.Linear,
-        mipmapMode,
-      ),
-    );
-    const paint = track(Skia.Paint());
-    paint.setAntiAlias(false);
-    paint.setShader(
-      colorFilter
-        ? track(createFilterShader(colorFilter, imageShader))
-        : imageShader,
-    );
-    if (blurRadius === 0) {
-      canvas.drawRect(bounds, paint);
-      return;
-    }
-    const sigma = getBlurSigma(blurRadius, bounds);
-    paint.setImageFilter(
-      track(Skia.ImageFilter.MakeBlur(sigma, sigma, TileMode.Decal)),
-    );
-    // Blurring clamped pixels beyond the clip keeps the edges from darkening.
-    canvas.clipRect(bounds, ClipOp.Intersect, false);
-    canvas.drawRect(shrinkRect(bounds, -4 * sigma), paint);
-  });
-};
 
 /** Draws the picture for the Studio, Compare, the Study viewer and captures. */
 export const drawScene = (
@@ -105,11 +49,10 @@ export const drawScene = (
   canvas.save();
   canvas.translate(transform.origin.x, transform.origin.y);
   canvas.scale(scaleX, scaleY);
-  drawFilteredImage(
-    canvas,
-    image,
-    effects,
-    needsMipmaps ? MipmapMode.Linear : MipmapMode.None,
-  );
+  if (effects.blurRadius > 0) {
+    drawBlurredImage(canvas, image, effects.blurRadius);
+  } else {
+    drawFilteredImage(canvas, image, effects.colorFilter, needsMipmaps);
+  }
   canvas.restore();
 };

@@ -9,7 +9,9 @@
     <link rel="icon" href="data:," />
     <title>Counterproof</title>
     <style>
+      html,
       body {
+        overscroll-behavior: none;
         margin: 0;
         background: black;
       }

@@ -34,7 +34,7 @@ const getUnitArcs = (minSide: number): IQuarterArc[] => {
   return arcs;
 };
 
-const getArcCenter = ({start, control, end}: IQuarterArc): IPoint => {
+export const getArcCenter = ({start, control, end}: IQuarterArc): IPoint => {
   'worklet';
   return {x: start.x + end.x - control.x, y: start.y + end.y - control.y};
 };

@@ -22,12 +22,21 @@ export class AppDriver {
 
   /** Launches with camera access granted and `records` in storage. */
   async openStudio({records = {}, scene, ...query} = {}) {
-    await this.page.addInitScript(initialRecords => {
-      if (localStorage.length === 0) {
-        localStorage.setItem('dev.cameraAccess.granted', 'granted');
-        for (const [key, data] of Object.entries(initialRecords)) {
-          localStorage.setItem(key, JSON.stringify({version: 1, data}));
-        }
+    // A blank page gives access to the origin's storage without the app.
+    await this.page.route(
+      '/blank',
+      route =>
+        route.fulfill({
+          contentType: 'text/html',
+          body: '<link rel=icon href=data:,>',
+        }),
+      {times: 1},
+    );
+    await this.page.goto('/blank');
+    await this.page.evaluate(initialRecords => {
+      localStorage.setItem('dev.cameraAccess.granted', 'granted');
+      for (const [key, data] of Object.entries(initialRecords)) {
+        localStorage.setItem(key, JSON.stringify({version: 1, data}));
       }
     }, records);
     await this.launch(query);

@@ -68,19 +68,20 @@ export const sampleSpiral = frame => {
     x: 1 - Math.cos((fraction * Math.PI) / 2),
     y: 1 - Math.sin((fraction * Math.PI) / 2),
   }));
+  // The cut after the square is faint, so it only has to account for stray pixels.
+  arc.push(...listFractions(800).map(y => ({x: 1, y, isFaint: true})));
   for (
     let side = Math.min(bounds.width, bounds.height);
     side >= 2;
     side /= PHI
   ) {
-    points.push(
-      ...arc.map(({x, y}) =>
-        isPortrait
-          ? getPointIn(bounds, y, x / PHI)
-          : getPointIn(bounds, x / PHI, y),
-      ),
-    );
-    arc = arc.map(({x, y}) => ({
+    const mapPoint = ({x, y}) =>
+      isPortrait
+        ? getPointIn(bounds, y, x / PHI)
+        : getPointIn(bounds, x / PHI, y);
+    points.push(...arc.map(point => ({...point, ...mapPoint(point)})));
+    arc = arc.map(({x, y, isFaint}) => ({
+      isFaint,
       x: limit.x - (y - limit.y) / PHI,
       y: limit.y + (x - limit.x) / PHI,
     }));

@@ -4,6 +4,11 @@ import {installPageCounters} from './pageCounters';
 
 export {expect};
 
+// The slider library calls preventDefault on a touchend that is not cancelable.
+const isAppError = message =>
+  message.type() === 'error' &&
+  !message.text().startsWith('Ignored attempt to cancel a touchend');
+
 /** Every test also fails on a console error or a request to another origin. */
 export const test = baseTest.extend({
   app: async ({page, context, baseURL}, runTest) => {
@@ -12,7 +17,7 @@ export const test = baseTest.extend({
     page.on('pageerror', error => errors.push(error.stack));
     page.on(
       'console',
-      message => message.type() === 'error' && errors.push(message.text()),
+      message => isAppError(message) && errors.push(message.text()),
     );
     context.on(
       'request',

@@ -16,16 +16,11 @@ export const installPageCounters = () => {
   };
 
   // Drawing a new camera frame uploads it once, so a redraw of the same frame
-  // does not count. Other uploads are far smaller than a reduced Delay frame.
+  // does not count. The app uploads no other RGBA texture.
   const {texSubImage2D} = WebGL2RenderingContext.prototype;
   WebGL2RenderingContext.prototype.texSubImage2D = function (...args) {
-    const [, mipmapLevel, , , width, height, format] = args;
-    if (
-      this.canvas.isConnected &&
-      mipmapLevel === 0 &&
-      format === this.RGBA &&
-      width * height > 150_000
-    ) {
+    const [, mipmapLevel, , , , , format] = args;
+    if (this.canvas.isConnected && mipmapLevel === 0 && format === this.RGBA) {
       counters.drawnFrames++;
     }
     texSubImage2D.apply(this, args);

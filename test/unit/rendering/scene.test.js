@@ -46,18 +46,33 @@ describe('Fog', () => {
     );
   });
 
-  test('blurs the same fraction of the picture at any resolution', () => {
-    const readNearEdge = side => {
-      const source = createSource(side, side, x =>
-        createGray(x < side / 2 ? 0 : 255),
+  test.each([
+    [720, 2, 1.65],
+    [720, 9, 5.7],
+    [720, 10, 6.27],
+    [720, 12, 7.43],
+    [720, 40, 23.59],
+    [120, 40, 3.93],
+    [1080, 12, 11.14],
+  ])(
+    'at a side of %d, radius %d spreads an edge with sigma %d',
+    (side, blurRadius, expectedSigma) => {
+      const readRgb = renderEffects(
+        createSource(side, side, x => createGray(x < side / 2 ? 0 : 255)),
+        {blurRadius},
       );
-      return renderEffects(source, {blurRadius: 40})(side * 0.525, side / 2)[0];
-    };
-    expect(readNearEdge(720)).toBeLessThan(210);
-    expect(Math.abs(readNearEdge(720) - readNearEdge(360))).toBeLessThanOrEqual(
-      4,
-    );
-  });
+      const variance = createRange(side - 1)
+        .map(
+          x =>
+            ((readRgb(x + 1, 10)[0] - readRgb(x, 10)[0]) / 255) *
+            (x + 1 - side / 2) ** 2,
+        )
+        .reduce((sum, term) => sum + term);
+      expect(Math.abs(Math.sqrt(variance) / expectedSigma - 1)).toBeLessThan(
+        0.1,
+      );
+    },
+  );
 });
 
 test('an empty area draws nothing', () => {
