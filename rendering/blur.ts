@@ -1,14 +1,13 @@
 import {
   ClipOp,
-  FilterMode,
-  MipmapMode,
   Skia,
   TileMode,
   type SkCanvas,
   type SkImage,
 } from '@shopify/react-native-skia';
+import {shrinkRect} from '../domain/geometry/rect';
 import {runInDisposalScope} from './disposalScope';
-import {drawFilteredImage} from './imageDrawing';
+import {createImageShader, drawFilteredImage} from './imageDrawing';
 import {downscaleImage, getImageSize, rasterizeDrawing} from './rasterize';
 
 const REFERENCE_SHORT_SIDE = 720;
@@ -27,23 +26,15 @@ const drawWithBlurFilter = (
   'worklet';
   runInDisposalScope(track => {
     const paint = track(Skia.Paint());
-    // Clamping keeps the edges from darkening but spreads beyond them.
+    paint.setShader(track(createImageShader(image, false)));
     paint.setImageFilter(
-      track(Skia.ImageFilter.MakeBlur(sigma, sigma, TileMode.Clamp)),
+      track(Skia.ImageFilter.MakeBlur(sigma, sigma, TileMode.Decal)),
     );
-    canvas.clipRect(
-      {x: 0, y: 0, ...getImageSize(image)},
-      ClipOp.Intersect,
-      false,
-    );
-    canvas.drawImageOptions(
-      image,
-      0,
-      0,
-      FilterMode.Linear,
-      MipmapMode.None,
-      paint,
-    );
+    // Drawing beyond the clip keeps the edges from darkening. The filter's own
+    // Clamp mode does not, when an edge falls between device pixels.
+    const bounds = {x: 0, y: 0, ...getImageSize(image)};
+    canvas.clipRect(bounds, ClipOp.Intersect, false);
+    canvas.drawRect(shrinkRect(bounds, -Math.ceil(4 * sigma)), paint);
   });
 };
 

@@ -3,7 +3,7 @@ interface IDisposable {
 }
 
 /** Registers `resource` for disposal at the end of the scope and returns it. */
-export type TrackResource = <Resource extends IDisposable>(
+type TrackResource = <Resource extends IDisposable>(
   resource: Resource,
 ) => Resource;
 

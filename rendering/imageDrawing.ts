@@ -5,10 +5,25 @@ import {
   TileMode,
   type SkCanvas,
   type SkImage,
+  type SkShader,
 } from '@shopify/react-native-skia';
 import type {ColorFilter} from '../domain/effects';
 import {createFilterShader} from './colorFilters';
 import {runInDisposalScope} from './disposalScope';
+
+/** Unlike `drawImageRect`, a shader uses mipmaps and repeats the edge pixels. */
+export const createImageShader = (
+  image: SkImage,
+  usesMipmaps: boolean,
+): SkShader => {
+  'worklet';
+  return image.makeShaderOptions(
+    TileMode.Clamp,
+    TileMode.Clamp,
+    FilterMode.Linear,
+    usesMipmaps ? MipmapMode.Linear : MipmapMode.None,
+  );
+};
 
 /** Draws at the canvas origin, one unit per pixel of `image`. */
 export const drawFilteredImage = (
@@ -19,15 +34,7 @@ export const drawFilteredImage = (
 ): void => {
   'worklet';
   runInDisposalScope(track => {
-    // drawImageRect ignores mipmaps; an image shader does not.
-    const imageShader = track(
-      image.makeShaderOptions(
-        TileMode.Clamp,
-        TileMode.Clamp,
-        FilterMode.Linear,
-        usesMipmaps ? MipmapMode.Linear : MipmapMode.None,
-      ),
-    );
+    const imageShader = track(createImageShader(image, usesMipmaps));
     const paint = track(Skia.Paint());
     paint.setAntiAlias(false);
     paint.setShader(

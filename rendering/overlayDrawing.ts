@@ -13,7 +13,7 @@ import {drawSegments, strokeWithHalo, type IStrokeStyle} from './haloStroke';
 const DIM_COLOR = '#00000080';
 const HANDLE_STROKE_WIDTH = 3.5;
 
-export interface IOverlay {
+interface IOverlay {
   picture: IPictureLayout | null;
   crop: Crop;
   guide: GuideParams;

@@ -12,7 +12,7 @@ const SURROUND_COLOR = '#808080';
 /** Below this scale bilinear sampling skips source pixels. */
 const MIN_BILINEAR_SCALE = 0.5;
 
-export interface IScene {
+interface IScene {
   source: ISourceImage | null;
   /** The rectangle that the picture is fitted in. */
   area: IRect;

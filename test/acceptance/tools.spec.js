@@ -4,6 +4,7 @@ import {
   createBlueImage,
   drawBlueWall,
   drawGreenCanvas,
+  findMarkQuadrant,
   isBlue,
   isGreen,
 } from './support/testScenes';
@@ -75,6 +76,28 @@ test('the Fog slider spreads an edge', async ({app}) => {
     expect(screen.getRgb(x, y)[1]).toBeGreaterThan(25),
   );
 });
+
+for (const fogRadius of [4, 20]) {
+  test(`Fog of ${fogRadius} px keeps the flip and stays inside the picture`, async ({
+    app,
+  }) => {
+    await app.openStudio({
+      plan: 'permanent',
+      scene: drawGreenCanvas,
+      records: {
+        settings: {defaultMode: 'fog'},
+        session: {flipped: true, params: {fogRadius}},
+      },
+    });
+    await app.expectScreen(screen => {
+      expect(findMarkQuadrant(screen)).toBe('TR');
+      expect([screen.getRgb(0, 73), screen.getRgb(0, 77)]).toEqual([
+        [0, 0, 0],
+        [0, 0, 255],
+      ]);
+    });
+  });
+}
 
 test('acceptance 6: the black card reads 1 and the white card 10', async ({
   app,
@@ -158,6 +181,29 @@ test('acceptance 7: Far is 15% on gray and the slider restores full size', async
   await app.setSlider('Size', 1);
   await app.expectScreen(screen =>
     expect(screen.findBounds(isBlue).width).toBe(390),
+  );
+});
+
+test('fine stripes at Far are an even gray on screen', async ({app}) => {
+  const drawStripes = context => {
+    context.resetTransform();
+    for (let x = 0; x < context.canvas.width; x++) {
+      context.fillStyle = x % 2 ? 'white' : 'black';
+      context.fillRect(x, 0, 1, context.canvas.height);
+    }
+  };
+  await openMode(app, 'stepBack', {scene: drawStripes});
+  await app.tap('Far');
+  await app.waitForFrames(10);
+  await app.expectScreen(screen =>
+    expectWithin(
+      Array.from(
+        {length: 80},
+        (_, offset) => screen.getRgb(195, 382 + offset)[0],
+      ),
+      Array(80).fill(127.5),
+      2,
+    ),
   );
 });
 
