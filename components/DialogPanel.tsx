@@ -22,7 +22,7 @@ const useLocalStyles = createStyleHook(({color, size}) => ({
 interface IDialogPanelProps extends PropsWithChildren {
   title: string;
   /** Displayed after the Cancel button. */
-  actions: ReactNode;
+  actions?: ReactNode;
   onCancel: () => void;
 }
 

@@ -130,6 +130,7 @@ export const Sheet: FC<PropsWithChildren<ISheetProps & {title: string}>> = ({
           <ScrollView
             // A dialog opened from the sheet is a descendant of this view.
             keyboardShouldPersistTaps="handled"
+            persistentScrollbar
             contentContainerStyle={styles.content}
             onContentSizeChange={(_width, measuredHeight) =>
               setContentHeight(measuredHeight)

@@ -1,5 +1,5 @@
 import {useEffect, useState, type FC} from 'react';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import {AlertText} from '../../components/AlertText';
 import {FieldGroup} from '../../components/forms/FieldGroup';
 import {FormColumn} from '../../components/forms/FormColumn';
@@ -10,7 +10,6 @@ import {useFormatText, type IMessage} from '../../helpers/text';
 import {createStyleHook} from '../../helpers/theme';
 import {useExclusiveTask} from '../../helpers/useExclusiveTask';
 import {useNavigation} from '../../helpers/useNavigation';
-import {useWindowClass} from '../../helpers/useWindowClass';
 import type {IRouteProps} from '../../services/navigator';
 import {purchaseProduct, restorePurchases} from '../../store/billingActions';
 import {useStoreDispatch, useStoreSelector} from '../../store/hooks';
@@ -19,6 +18,9 @@ import {messages} from './messages';
 import {ProductList} from './ProductList';
 import {ToolList} from './ToolList';
 import {useProducts} from './useProducts';
+
+/** In a shorter window the tool list would push every price out of view. */
+const MIN_TOOLS_FIRST_HEIGHT = 560;
 
 const useLocalStyles = createStyleHook(({size}) => ({
   actions: {flexDirection: 'row', flexWrap: 'wrap', gap: size.gap},
@@ -35,8 +37,8 @@ export const PaywallScreen: FC<IRouteProps['paywall']> = ({onUnlocked}) => {
   const {isPending, runTask} = useExclusiveTask();
   const [chosenId, setChosenId] = useState<string>();
   const [failure, setFailure] = useState<IMessage | null>(null);
-  // The price must be visible beside Purchase without scrolling.
-  const showsPlansFirst = useWindowClass() === 'landscapePhone';
+  const {height, fontScale} = useWindowDimensions();
+  const showsPlansFirst = height / fontScale < MIN_TOOLS_FIRST_HEIGHT;
   const selectedId = chosenId ?? products?.[0]?.id;
 
   useEffect(() => {

@@ -20,25 +20,19 @@ export const StudyOptions: FC<IStudyPanelProps> = ({study, onClose}) => {
       {step === 'rename' && <RenamePanel study={study} onClose={onClose} />}
       {step === 'delete' && <DeletePanel study={study} onClose={onClose} />}
       {step === 'menu' && (
-        <DialogPanel
-          title={study.title}
-          onCancel={onClose}
-          actions={
-            <>
-              {!isRecovered && (
-                <TextButton
-                  label={formatText(messages['action.rename'])}
-                  onPress={() => setStep('rename')}
-                />
-              )}
-              <TextButton
-                variant="destructive"
-                label={formatText(messages['action.delete'])}
-                onPress={() => setStep('delete')}
-              />
-            </>
-          }
-        />
+        <DialogPanel title={study.title} onCancel={onClose}>
+          {!isRecovered && (
+            <TextButton
+              label={formatText(messages['action.rename'])}
+              onPress={() => setStep('rename')}
+            />
+          )}
+          <TextButton
+            variant="destructive"
+            label={formatText(messages['action.delete'])}
+            onPress={() => setStep('delete')}
+          />
+        </DialogPanel>
       )}
     </Dialog>
   );

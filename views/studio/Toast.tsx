@@ -20,15 +20,15 @@ const useLocalStyles = createStyleHook(({color, size}) => ({
     maxWidth: '100%',
     borderRadius: size.radius,
     backgroundColor: color.surface,
-    pointerEvents: 'box-none',
   },
   text: {
     flexShrink: 1,
     maxWidth: 420,
     paddingHorizontal: size.margin,
     paddingVertical: 12,
-    pointerEvents: 'none',
   },
+  // Without an action it must not block a drag on the picture below it.
+  passive: {pointerEvents: 'none'},
 }));
 
 interface IToastProps extends IToast {
@@ -39,7 +39,7 @@ export const Toast: FC<IToastProps> = ({text, action, area}) => {
   const styles = useLocalStyles();
   return (
     <PositionedView rect={area} style={styles.container}>
-      <View testID="toast" style={styles.toast}>
+      <View testID="toast" style={[styles.toast, !action && styles.passive]}>
         <View style={styles.text}>
           <AlertText text={text} color="text" />
         </View>

@@ -12,7 +12,7 @@ import {messages} from '../messages';
 import {ModeTab} from './ModeTab';
 import {StripItem} from './StripItem';
 
-const useLocalStyles = createStyleHook(({size}) => ({
+const useLocalStyles = createStyleHook(({color, size}) => ({
   strip: {
     flexDirection: 'row',
     alignSelf: 'center',
@@ -21,6 +21,7 @@ const useLocalStyles = createStyleHook(({size}) => ({
   },
   compactStrip: {maxWidth: size.maxFormWidth},
   grow: {flexGrow: 1},
+  moreButton: {borderLeftWidth: 1, borderColor: color.control},
   expandedTab: {paddingHorizontal: 10},
 }));
 
@@ -76,6 +77,7 @@ export const ModeStrip: FC<IModeStripProps> = ({onListModes}) => {
         ))}
       </ScrollView>
       <StripItem
+        style={styles.moreButton}
         aria-expanded={isExpanded}
         icon={isExpanded ? 'double-left' : 'double-right'}
         label={formatText(messages[isExpanded ? 'strip.less' : 'strip.more'])}

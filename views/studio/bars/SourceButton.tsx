@@ -69,27 +69,21 @@ export const SourceButton: FC<ISourceButtonProps> = ({showToast}) => {
         <Dialog onClose={closeDialog}>
           <DialogPanel
             title={formatText(sharedMessages[`camera.${accessError}`])}
-            onCancel={closeDialog}
-            actions={
-              <>
-                <TextButton
-                  label={formatText(messages['action.useAnotherPhoto'])}
-                  isBusy={isImporting}
-                  // iOS presents the picker from this dialog, so it closes afterwards.
-                  onPress={() => importPhoto().then(closeDialog)}
-                />
-                {accessError === 'denied' && (
-                  <TextButton
-                    variant="primary"
-                    label={formatText(sharedMessages['action.openSettings'])}
-                    onPress={() =>
-                      device.openSystemSettings().then(closeDialog)
-                    }
-                  />
-                )}
-              </>
-            }
-          />
+            onCancel={closeDialog}>
+            <TextButton
+              label={formatText(messages['action.useAnotherPhoto'])}
+              isBusy={isImporting}
+              // iOS presents the picker from this dialog, so it closes afterwards.
+              onPress={() => importPhoto().then(closeDialog)}
+            />
+            {accessError === 'denied' && (
+              <TextButton
+                variant="primary"
+                label={formatText(sharedMessages['action.openSettings'])}
+                onPress={() => device.openSystemSettings().then(closeDialog)}
+              />
+            )}
+          </DialogPanel>
         </Dialog>
       )}
     </>

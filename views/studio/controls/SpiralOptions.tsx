@@ -13,7 +13,12 @@ import {ParamSwitch} from './ParamSwitch';
 const CORNER_BUTTON_WIDTH = 56;
 
 const useLocalStyles = createStyleHook(({color, size}) => ({
-  row: {flexDirection: 'row', alignItems: 'flex-end', gap: size.margin},
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'flex-end',
+    columnGap: size.margin,
+  },
   pad: {width: 2 * CORNER_BUTTON_WIDTH + size.gap},
   corner: {
     width: CORNER_BUTTON_WIDTH,
@@ -21,7 +26,7 @@ const useLocalStyles = createStyleHook(({color, size}) => ({
     backgroundColor: color.control,
   },
   selected: {backgroundColor: color.accent},
-  fill: {flex: 1},
+  fill: {flexGrow: 1, flexBasis: 140},
 }));
 
 export const SpiralOptions: FC = () => {
