@@ -15,7 +15,9 @@ export default defineConfig({
   expect: {timeout: 20_000, toPass: {timeout: 20_000}},
   use: {...BROWSER_OPTIONS, baseURL: `http://localhost:${PORT}`},
   webServer: {
-    command: `npm run dev -- --port ${PORT} --strictPort`,
+    // With its own cache, this server can run beside a developer's.
+    command: `npm run dev -- --port ${PORT} --strictPort --bypass-lock`,
+    env: {VITE_CACHE_DIRECTORY: '../../node_modules/.vite-test'},
     port: PORT,
   },
 });

@@ -1,4 +1,4 @@
-export type ErrorCode =
+type ErrorCode =
   | 'insufficientStorage'
   | 'writeFailed'
   | 'photoEmpty'

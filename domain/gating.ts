@@ -1,6 +1,6 @@
 import {MODES, type ModeId} from './modes';
 
-export interface IGatingContext {
+interface IGatingContext {
   hasFullStudio: boolean;
   hasStudies: boolean;
 }

@@ -14,5 +14,3 @@ const fieldsSchema = z.object({
 
 export const DEFAULT_SESSION = fieldsSchema.parse({});
 export const sessionSchema = fieldsSchema.catch(DEFAULT_SESSION);
-
-export type SessionState = z.infer<typeof sessionSchema>;

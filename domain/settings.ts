@@ -22,4 +22,3 @@ export const DEFAULT_SETTINGS = fieldsSchema.parse({});
 export const settingsSchema = fieldsSchema.catch(DEFAULT_SETTINGS);
 
 export type UserSettings = z.infer<typeof settingsSchema>;
-export type OverlayColor = UserSettings['overlayColor'];

@@ -37,7 +37,7 @@ export const formatStudyDate = (date: Date | string): string =>
 export const createDefaultTitle = (date: Date): string =>
   `Study ${formatStudyDate(date)}`;
 
-export type TitleError = 'empty' | 'tooLong';
+type TitleError = 'empty' | 'tooLong';
 
 /** Length is in graphemes, so that the limit is the same in every script. */
 export const parseTitle = (

@@ -26,7 +26,7 @@ export const purchaseProduct =
     return result.status;
   };
 
-export type RestoreOutcome = 'restored' | 'nothingToRestore' | 'failed';
+type RestoreOutcome = 'restored' | 'nothingToRestore' | 'failed';
 
 export const restorePurchases =
   (): AsyncAction<RestoreOutcome> => async (_dispatch, _getState, context) => {

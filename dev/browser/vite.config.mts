@@ -36,6 +36,7 @@ export default defineConfig(({mode}) => {
   const libraryPlugin = createWorkletsPlugin(LIBRARIES_WITH_WORKLETS);
   return {
     define,
+    cacheDir: process.env.VITE_CACHE_DIRECTORY,
     plugins: [createWorkletsPlugin(APP_SOURCE), libraryPlugin],
     resolve: {
       extensions,

@@ -17,7 +17,7 @@ const CROP_STEPS = {
   shorten: {xSide: 0, ySide: 1, x: 0, y: -1},
 } satisfies Record<string, ICropHandle & IPoint>;
 
-export type CropStepName = keyof typeof CROP_STEPS;
+type CropStepName = keyof typeof CROP_STEPS;
 
 export const CROP_STEP_NAMES = Object.keys(CROP_STEPS) as CropStepName[];
 

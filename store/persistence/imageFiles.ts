@@ -5,7 +5,7 @@ import type {IFileService} from '../../services/files';
 
 const MIN_FREE_BYTES = 20e6;
 
-export type ImageDirectory = Study['collection'] | 'thumbnails' | 'stills';
+type ImageDirectory = Study['collection'] | 'thumbnails' | 'stills';
 
 export const getImagePath = (directory: ImageDirectory, id: string): string =>
   `${directory}/${id}.jpg`;

@@ -44,7 +44,7 @@ const dispatchAction = (page, type, payload) =>
 /** Checks the inside of a frame that covers the whole picture, clear of its handles. */
 const expectFigureInWholeFrame = (screen, sampleFigure) => {
   // The frame's outline is translucent, so the picture shows through to its edge.
-  const frame = screen.findBounds((red, _green, blue) => blue > red + 10);
+  const frame = screen.findBounds((red, _green, blue) => blue > red);
   const isInside = ({x, y}) =>
     Math.min(
       x - frame.x,

@@ -119,6 +119,9 @@ test(`${ACTION_COUNT} random actions end with no error, a live picture and flat 
     chooser.setFiles({name: 'photo.jpg', mimeType: 'image/jpeg', buffer}),
   );
   await app.openStudio({plan: 'monthly'});
+  // Fog fills Skia's mipmap cache, which is capped at 32 MB.
+  await app.tap('More', 'Fog');
+  await app.waitForFrames(40);
 
   const runSteps = async (seed, numRuns) => {
     for (const [action, fractions] of fc.sample(stepArbitrary, {
@@ -129,6 +132,8 @@ test(`${ACTION_COUNT} random actions end with no error, a live picture and flat 
       await action(app, fractions);
     }
     await returnToLiveMirror(app);
+    // A stopped camera has no frame in flight to distort the measurement.
+    await app.tap('Settings');
     return measureMemory(app);
   };
 

@@ -10,10 +10,10 @@ export const measureMemory = async ({page, devTools}) => {
     const {CanvasKit} = window;
     const heapBytes = CanvasKit.HEAPU8.length;
     const blocks = [];
-    // The allocator fills gaps first. The margin keeps it from growing the heap.
+    // The allocator grows the heap only after it has filled every gap.
     do {
       blocks.push(CanvasKit.Malloc(Uint8Array, BLOCK_BYTES));
-    } while (blocks.at(-1).byteOffset < heapBytes - 8 * BLOCK_BYTES);
+    } while (blocks.at(-1).byteOffset < heapBytes);
     blocks.forEach(block => CanvasKit.Free(block));
     return heapBytes - blocks.length * BLOCK_BYTES;
   });

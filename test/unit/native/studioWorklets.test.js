@@ -80,6 +80,19 @@ describe('the Studio, with every worklet rebuilt from its serialized form,', () 
     expect(getCrop()).toMatchObject({x: 0.25, y: 0.5, w: 0.75, h: 0.5});
   });
 
+  test.each(['onTouchesCancelled', 'onFinalize'])(
+    'discards a crop drag on %s',
+    async handlerName => {
+      const {getCrop} = await renderStudio();
+      await pressControl('Composition');
+      await sendTouch('onTouchesDown', 22, 22);
+      for (const name of ['onTouchesMove', handlerName, 'onTouchesUp']) {
+        await sendTouch(name, 122, 222);
+      }
+      expect(getCrop()).toMatchObject({w: 1, h: 1});
+    },
+  );
+
   test('resizes and moves the crop through accessibility actions', async () => {
     await renderStudio();
     await pressControl('Composition');

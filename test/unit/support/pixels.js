@@ -26,7 +26,7 @@ export const createSource = (width, height, getRgb) => {
 };
 
 /** Returns a function from `(x, y)` to `[red, green, blue]`. */
-export const createPixelReader = image => {
+const createPixelReader = image => {
   const width = image.width();
   const bytes = image.readPixels(0, 0, {
     width,
