@@ -7,4 +7,6 @@ module.exports = {
     '@babel/plugin-transform-export-namespace-from',
     'react-native-worklets/plugin',
   ],
+  // yoga-layout, which only tests use, ships `import.meta`.
+  env: {test: {plugins: ['babel-plugin-transform-import-meta']}},
 };

@@ -11,6 +11,7 @@ const ES_MODULE_PACKAGES = [
   'react-native',
   'react-redux',
   'yocto-queue',
+  'yoga-layout',
 ];
 
 module.exports = {

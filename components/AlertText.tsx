@@ -1,6 +1,6 @@
-import {useEffect, type FC} from 'react';
-import {AccessibilityInfo} from 'react-native';
+import type {FC} from 'react';
 import type {ColorRole} from '../helpers/theme';
+import {useAnnouncement} from '../helpers/useAnnouncement';
 import {AppText} from './AppText';
 
 interface IAlertTextProps {
@@ -10,8 +10,7 @@ interface IAlertTextProps {
 
 /** Text that a screen reader announces when it appears. */
 export const AlertText: FC<IAlertTextProps> = ({text, color = 'error'}) => {
-  // iOS has no live regions.
-  useEffect(() => AccessibilityInfo.announceForAccessibility(text), [text]);
+  useAnnouncement(text);
   return (
     <AppText role="alert" color={color}>
       {text}

@@ -1,6 +1,7 @@
 import type {FC, PropsWithChildren} from 'react';
 import {View} from 'react-native';
 import {createStyleHook} from '../helpers/theme';
+import {useAnnouncement} from '../helpers/useAnnouncement';
 import {AppText} from './AppText';
 import {Icon, type IconName} from './icons/Icon';
 
@@ -28,10 +29,11 @@ export const StatusMessage: FC<IStatusMessageProps> = ({
   children,
 }) => {
   const styles = useLocalStyles();
+  useAnnouncement(text);
   return (
     <View style={styles.container}>
       {icon && <Icon name={icon} size={44} />}
-      <AppText aria-live="polite" isCentered style={styles.text}>
+      <AppText isCentered style={styles.text}>
         {text}
       </AppText>
       {children}

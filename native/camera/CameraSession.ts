@@ -59,7 +59,7 @@ export const CameraSession: FC<ICameraSessionProps> = ({
     onError: () => onStatusChange('failed'),
   });
 
-  useOutputOrientation(output, isActive);
+  useOutputOrientation(output);
   useExposureLock(isRunning ? controller : undefined, exposureLockId);
   return null;
 };

@@ -4,15 +4,12 @@ import {DELAY_MAX_PIXEL_COUNT} from '../../domain/delayBuffer';
 import {chooseCameraAspect} from '../../domain/frame';
 import {useLiveFeed, useServices} from '../../helpers/appContext';
 import type {CameraStatus} from '../../services/camera';
-import {
-  resetCameraSession,
-  selectCameraState,
-  setCameraStatus,
-} from '../../store/camera';
+import {selectCameraState, setCameraStatus} from '../../store/camera';
 import {useStoreDispatch, useStoreSelector} from '../../store/hooks';
 import {selectIsForeground} from '../../store/runtime';
 import {
   selectActiveEffects,
+  selectIsCameraSource,
   selectIsExposureLocked,
 } from '../../store/selectors';
 
@@ -24,12 +21,13 @@ export const CameraOwner: FC = () => {
   const dispatch = useStoreDispatch();
   const {Session} = useServices().camera;
   const {receiveFrame, restartBuffer, releaseFrames} = useLiveFeed();
-  const {status, sessionId, exposureLockId, visibleLiveViewCount} =
+  const {access, status, sessionId, exposureLockId, visibleLiveViewCount} =
     useStoreSelector(selectCameraState);
   const {delaySeconds} = useStoreSelector(selectActiveEffects);
   const isExposureLocked = useStoreSelector(selectIsExposureLocked);
-  const isActive =
-    useStoreSelector(selectIsForeground) && visibleLiveViewCount > 0;
+  const isCameraSource = useStoreSelector(selectIsCameraSource);
+  const isForeground = useStoreSelector(selectIsForeground);
+  const isActive = isCameraSource && isForeground && visibleLiveViewCount > 0;
   const [aspect] = useState(() => chooseCameraAspect(Dimensions.get('screen')));
 
   const handleStatusChange = useCallback(
@@ -43,14 +41,17 @@ export const CameraOwner: FC = () => {
     [restartBuffer, delaySeconds, isActive, status],
   );
 
-  useEffect(
-    () => () => {
-      releaseFrames();
-      dispatch(resetCameraSession());
-    },
-    [releaseFrames, dispatch],
-  );
+  useEffect(() => {
+    if (isCameraSource) {
+      return releaseFrames;
+    }
+  }, [isCameraSource, releaseFrames]);
 
+  // The session stays mounted during a still, because on iOS each new one leaks
+  // its frame output.
+  if (access !== 'granted') {
+    return null;
+  }
   return (
     <Session
       key={sessionId}

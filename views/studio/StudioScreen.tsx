@@ -9,7 +9,7 @@ import {createStyleHook} from '../../helpers/theme';
 import {useBackHandler} from '../../helpers/useBackHandler';
 import {useWindowClass} from '../../helpers/useWindowClass';
 import {useStoreSelector} from '../../store/hooks';
-import {selectActiveMode, selectIsCameraSource} from '../../store/selectors';
+import {selectActiveMode} from '../../store/selectors';
 import {selectFlipped} from '../../store/session';
 import {ActionBar} from './bars/ActionBar';
 import {BarLayout} from './bars/BarLayout';
@@ -48,7 +48,6 @@ export const StudioScreen: FC = () => {
   const isVertical = useWindowClass() === 'landscapePhone';
   const modeId = useStoreSelector(selectActiveMode);
   const flipped = useStoreSelector(selectFlipped);
-  const isCameraSource = useStoreSelector(selectIsCameraSource);
   const [presentation, setPresentation] = usePresentation(modeId);
   const isSheetOpen =
     presentation === 'controlsSheet' || presentation === 'modesSheet';
@@ -71,7 +70,7 @@ export const StudioScreen: FC = () => {
 
   return (
     <View style={styles.screen} onLayout={layout.handleLayout}>
-      {isCameraSource && <CameraOwner />}
+      <CameraOwner />
       <StudioPicture
         {...pictureProps}
         picture={picture}

@@ -1,4 +1,5 @@
 import {act, render} from '@testing-library/react-native';
+import {AppState} from 'react-native';
 import {
   getDefaultCameraDevice,
   useCamera,
@@ -74,10 +75,11 @@ describe('session', () => {
     expect(second.onFrame).toBe(first.onFrame);
   });
 
-  test('a rotation in the background is applied on return', () => {
-    const {device, output, setProps} = renderSession({isActive: false});
+  test('the orientation is read again when the app becomes active', () => {
+    const {device, output} = renderSession();
     device.orientation = 'left';
-    setProps({isActive: true});
+    const [, appStateListener] = AppState.addEventListener.mock.lastCall;
+    appStateListener('active');
     expect(output.outputOrientation).toBe('left');
   });
 

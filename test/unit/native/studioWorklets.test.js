@@ -1,29 +1,14 @@
-import '../support/phoneThreads';
+import {
+  flushUpdates,
+  pressControl,
+  renderStudio,
+} from '../support/renderStudio';
 
-import {act, fireEvent, render, screen} from '@testing-library/react-native';
+import {fireEvent, screen} from '@testing-library/react-native';
 import {readdirSync, readFileSync} from 'node:fs';
 import {resolve} from 'node:path';
 import {GestureDetector} from 'react-native-gesture-handler';
-import {selectParams} from '../../../store/session';
-import {createApp} from '../../../views/createApp';
-import {StudioScreen} from '../../../views/studio/StudioScreen';
-import {createMemoryServices} from '../support/memoryServices';
-import {createGray, createSource} from '../support/pixels';
 import {deserializeWorklet, executedFiles} from '../support/workletRuntime';
-
-jest.useFakeTimers();
-
-const flushUpdates = async () => {
-  // Effects scheduled by one pass start the worklets of the next.
-  for (let pass = 0; pass < 3; pass++) {
-    await act(() => jest.advanceTimersByTimeAsync(50));
-  }
-};
-
-const pressControl = async label => {
-  fireEvent.press(screen.getByLabelText(label));
-  await flushUpdates();
-};
 
 const sendTouch = async (handlerName, x, y) => {
   const handler =
@@ -35,39 +20,6 @@ const sendTouch = async (handlerName, x, y) => {
     {activate: () => {}, end: () => {}},
   );
   await flushUpdates();
-};
-
-/** In Composition the picture is the square from (22, 22) to (422, 422). */
-const renderStudio = async () => {
-  const {services} = createMemoryServices();
-  let deliverFrame;
-  services.camera.Session = ({onFrame}) => {
-    deliverFrame = deserializeWorklet(onFrame);
-  };
-  services.navigator = {
-    onVisibilityChange: () => () => {},
-    onBackPress: () => () => {},
-  };
-  const source = createSource(20, 20, () => createGray(128));
-  const base64 = source.image.encodeToBase64();
-  services.photoImport = {
-    pickPhoto: async () => ({
-      byteCount: 1,
-      readBase64: async () => base64,
-      release: async () => {},
-    }),
-  };
-
-  const {screens, store} = createApp(services);
-  await flushUpdates();
-  render(<screens.studio componentId="studio" />);
-  fireEvent(screen.UNSAFE_getByType(StudioScreen).children[0], 'layout', {
-    nativeEvent: {layout: {width: 444, height: 444}},
-  });
-  await flushUpdates();
-  deliverFrame({...source, timestampMs: 0});
-  await flushUpdates();
-  return {getCrop: () => selectParams(store.getState()).crop};
 };
 
 describe('the Studio, with every worklet rebuilt from its serialized form,', () => {

@@ -9,7 +9,8 @@ import {messages} from '../messages';
 import {useParam} from '../useParam';
 
 const useLocalStyles = createStyleHook(({size}) => ({
-  control: {flexGrow: 1, alignItems: 'center', gap: 4},
+  // Yoga measures this view at the bar's full length, so it must also shrink.
+  control: {flexGrow: 1, flexShrink: 1, alignItems: 'center', gap: 4},
   horizontal: {flexDirection: 'row', paddingRight: size.gap},
   readout: {minWidth: 56, alignItems: 'center'},
 }));

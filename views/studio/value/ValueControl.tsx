@@ -3,6 +3,7 @@ import {View} from 'react-native';
 import {AppText} from '../../../components/AppText';
 import {useFormatText} from '../../../helpers/text';
 import {createStyleHook} from '../../../helpers/theme';
+import {useAnnouncement} from '../../../helpers/useAnnouncement';
 import type {IMainControlProps} from '../controls/controlProps';
 import {messages} from '../messages';
 import {useParam} from '../useParam';
@@ -27,15 +28,15 @@ export const ValueControl: FC<IMainControlProps> = ({
   const formatText = useFormatText();
   const [isStripVisible] = useParam('valueStripVisible');
   const step = useValueStep(toneSample);
+  const text =
+    step === null
+      ? formatText(messages['value.hint'])
+      : formatText(messages['value.reading'], {step});
+  useAnnouncement(text);
   return (
     <View style={styles.control}>
-      <AppText
-        aria-live="polite"
-        variant={isVertical ? 'bar' : 'body'}
-        isCentered>
-        {step === null
-          ? formatText(messages['value.hint'])
-          : formatText(messages['value.reading'], {step})}
+      <AppText variant={isVertical ? 'bar' : 'body'} isCentered>
+        {text}
       </AppText>
       {isStripVisible && (
         <ValueStrip markedStep={step} isVertical={isVertical} />
