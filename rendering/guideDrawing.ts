@@ -1,10 +1,11 @@
 import {
+  ClipOp,
   PaintStyle,
   type SkCanvas,
   type SkPaint,
 } from '@shopify/react-native-skia';
 import type {IGuideShapes} from '../domain/geometry/guides';
-import {centerRect} from '../domain/geometry/rect';
+import {centerRect, scaleSize, shrinkRect} from '../domain/geometry/rect';
 import {getArcCenter} from '../domain/geometry/spiral';
 import type {IPoint, IQuarterArc} from '../domain/geometry/types';
 import {
@@ -33,7 +34,19 @@ const drawArcs = (
     );
     const middleDegrees =
       (Math.atan2(Math.sign(y), Math.sign(x)) * 180) / Math.PI;
+    // Without the clip Skia shades the whole ring to draw a quarter of it.
+    const quadrant = centerRect(scaleSize(oval, 0.5), {
+      x: center.x + x / 2,
+      y: center.y + y / 2,
+    });
+    canvas.save();
+    canvas.clipRect(
+      shrinkRect(quadrant, -paint.getStrokeWidth()),
+      ClipOp.Intersect,
+      false,
+    );
     canvas.drawArc(oval, middleDegrees - 45, 90, false, paint);
+    canvas.restore();
   }
 };
 

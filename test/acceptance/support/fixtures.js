@@ -24,7 +24,7 @@ export const test = baseTest.extend({
       request =>
         request.url().startsWith(baseURL) || externalUrls.push(request.url()),
     );
-    await page.addInitScript(installPageCounters);
+    await context.addInitScript(installPageCounters);
 
     await runTest(new AppDriver(page, await context.newCDPSession(page)));
 

@@ -22,6 +22,7 @@ export const installPageCounters = () => {
     const [, mipmapLevel, , , , , format] = args;
     if (this.canvas.isConnected && mipmapLevel === 0 && format === this.RGBA) {
       counters.drawnFrames++;
+      counters.lastFrameTimeMs = performance.now();
     }
     texSubImage2D.apply(this, args);
   };
