@@ -22,8 +22,10 @@ const TONE_EFFECT = compileEffect(
 
   half4 main(float2 position) {
     float3 rgb = image.eval(position).rgb;
-    float3 linear = mix(
-      rgb / 12.92, pow((rgb + 0.055) / 1.055, float3(2.4)), step(0.04045, rgb));
+    // A quartic fit of the sRGB curve, within 0.2 / 255, avoids three pow calls.
+    float3 curve = 0.001129 + rgb * (0.026699 + rgb * (0.568756
+      + rgb * (0.513312 - rgb * 0.110524)));
+    float3 linear = mix(rgb / 12.92, curve, step(0.04045, rgb));
     float luminance = dot(linear, float3(0.2126, 0.7152, 0.0722));
     float gray = luminance <= 0.0031308
       ? luminance * 12.92
