@@ -1,10 +1,9 @@
 import {useMemo, type FC} from 'react';
-import {Image, useWindowDimensions} from 'react-native';
 import {getGuideShapes, type IGuideShapes} from '../../domain/geometry/guides';
 import {getEdges, shrinkRect} from '../../domain/geometry/rect';
 import type {GuideParams} from '../../domain/modeParams';
-import {THEME, type ColorRole} from '../../helpers/theme';
-import {renderShapesToDataUri} from '../../rendering/shapeImage';
+import type {ColorRole} from '../../helpers/theme';
+import {ShapeImage} from './ShapeImage';
 
 const SIZE = {width: 40, height: 26};
 const FRAME = shrinkRect({x: 0, y: 0, ...SIZE}, 1);
@@ -31,15 +30,11 @@ export const GuideIcon: FC<IGuideIconProps> = ({
   spiralCorner,
   color,
 }) => {
-  const {scale} = useWindowDimensions();
-  const uri = useMemo(
-    () =>
-      renderShapesToDataUri(getIconShapes({overlay, spiralCorner}), SIZE, {
-        color: THEME.color[color],
-        width: 0.9,
-        pixelRatio: scale,
-      }),
-    [overlay, spiralCorner, color, scale],
+  const shapes = useMemo(
+    () => getIconShapes({overlay, spiralCorner}),
+    [overlay, spiralCorner],
   );
-  return <Image aria-hidden source={{uri}} fadeDuration={0} style={SIZE} />;
+  return (
+    <ShapeImage shapes={shapes} size={SIZE} color={color} strokeWidth={0.9} />
+  );
 };
