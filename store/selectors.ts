@@ -28,11 +28,13 @@ export const selectIsUnlocked = (state: IAppState, feature: Feature): boolean =>
     hasStudies: selectGalleryStudies(state).length > 0,
   });
 
+export const selectIsStill = (state: IAppState): boolean =>
+  selectStillPath(state) !== null;
+
 export const selectSourceSupportsMode = (
   state: IAppState,
   modeId: ModeId,
-): boolean =>
-  !MODES[modeId].requiresLiveSource || selectStillPath(state) === null;
+): boolean => !MODES[modeId].requiresLiveSource || !selectIsStill(state);
 
 /** The requested mode, or Mirror while that mode cannot be used. */
 export const selectActiveMode = (state: IAppState): ModeId => {
@@ -58,16 +60,14 @@ export const selectReference = createSelector(
 );
 
 export const selectHasSource = (state: IAppState): boolean =>
-  selectCameraState(state).access === 'granted' ||
-  selectStillPath(state) !== null;
+  selectCameraState(state).access === 'granted' || selectIsStill(state);
 
 export const selectHasUnsavedPreferences = (state: IAppState): boolean =>
   selectHasWriteFailed(state, 'session') ||
   selectHasWriteFailed(state, 'settings');
 
 export const selectIsCameraSource = (state: IAppState): boolean =>
-  selectCameraState(state).access === 'granted' &&
-  selectStillPath(state) === null;
+  selectCameraState(state).access === 'granted' && !selectIsStill(state);
 
 export const selectIsExposureLocked = (state: IAppState): boolean =>
   MODES[selectActiveMode(state)].locksExposure && selectIsCameraSource(state);

@@ -4,7 +4,7 @@ import {useServices} from '../../helpers/appContext';
 import {useFormatText} from '../../helpers/text';
 import {resetCameraSession, selectCameraState} from '../../store/camera';
 import {useStoreDispatch, useStoreSelector} from '../../store/hooks';
-import {selectStillPath} from '../../store/session';
+import {selectIsStill} from '../../store/selectors';
 import {sharedMessages} from '../messages';
 import {TextButton} from '../TextButton';
 import {DelayCountdown} from './DelayCountdown';
@@ -25,7 +25,7 @@ export const SourceStatus: FC<ISourceStatusProps> = ({
   const dispatch = useStoreDispatch();
   const {device} = useServices();
   const {access, status} = useStoreSelector(selectCameraState);
-  const isStill = useStoreSelector(selectStillPath) !== null;
+  const isStill = useStoreSelector(selectIsStill);
 
   if (isStill) {
     return (

@@ -1,10 +1,10 @@
 import {useFormatText} from '../../helpers/text';
 import {useStoreSelector} from '../../store/hooks';
-import {selectStillPath} from '../../store/session';
+import {selectIsStill} from '../../store/selectors';
 import {messages} from './messages';
 
 export const useLiveSourceTitle = (): string => {
   const formatText = useFormatText();
-  const isStill = useStoreSelector(selectStillPath) !== null;
+  const isStill = useStoreSelector(selectIsStill);
   return formatText(messages[isStill ? 'source.still' : 'source.live']);
 };

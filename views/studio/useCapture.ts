@@ -6,12 +6,12 @@ import {useFormatText} from '../../helpers/text';
 import {useNavigation} from '../../helpers/useNavigation';
 import {encodeCapture, recordCapture} from '../../rendering/capture';
 import {useStoreDispatch, useStoreSelector} from '../../store/hooks';
-import {selectActiveEffects, selectActiveMode} from '../../store/selectors';
 import {
-  selectFlipped,
-  selectParams,
-  selectStillPath,
-} from '../../store/session';
+  selectActiveEffects,
+  selectActiveMode,
+  selectIsStill,
+} from '../../store/selectors';
+import {selectFlipped, selectParams} from '../../store/session';
 import {saveCapture} from '../../store/studyActions';
 import {messages} from './messages';
 import type {ShowToast} from './useToast';
@@ -26,7 +26,7 @@ export const useCapture = (source: SharedSource, showToast: ShowToast) => {
   const effects = useStoreSelector(selectActiveEffects);
   const params = useStoreSelector(selectParams);
   const flipped = useStoreSelector(selectFlipped);
-  const isStill = useStoreSelector(selectStillPath) !== null;
+  const isStill = useStoreSelector(selectIsStill);
 
   const recordDisplayedFrame = () => {
     'worklet';
