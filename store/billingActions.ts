@@ -1,8 +1,4 @@
-import type {
-  BillingService,
-  Product,
-  PurchaseResult,
-} from '../services/billing';
+import type {BillingService, Product} from '../services/billing';
 import type {AsyncAction, IThunkContext} from './types';
 
 const requireBilling = ({services}: IThunkContext): BillingService => {
@@ -17,13 +13,12 @@ export const loadProducts =
     requireBilling(context).getProducts();
 
 export const purchaseProduct =
-  (productId: string): AsyncAction<PurchaseResult['status']> =>
+  (productId: string): AsyncAction =>
   async (_dispatch, _getState, context) => {
     const result = await requireBilling(context).purchase(productId);
     if (result.status === 'purchased') {
       context.entitlementMonitor.applyEntitlement(result.entitlement);
     }
-    return result.status;
   };
 
 type RestoreOutcome = 'restored' | 'nothingToRestore' | 'failed';
